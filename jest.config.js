@@ -12,8 +12,7 @@ const esModules = [
 ];
 
 const shared = {
-  // Naming the roots keeps Jest from crawling build output and the server's data folder.
-  roots: ['<rootDir>/src', '<rootDir>/server'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|data|test-results)/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 };
 

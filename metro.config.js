@@ -15,4 +15,7 @@ config.resolver.blockList = [
   outputFolders.map((name) => new RegExp(`^${escapeRegExp(path.join(__dirname, name))}[\\\\/]`)),
 ].flat();
 
+// The web bundle inlines app.json, which Metro's cache keys do not cover.
+config.cacheVersion = JSON.stringify(require('./app.json'));
+
 module.exports = config;

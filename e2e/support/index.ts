@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { change, type Account, type Change } from './api';
+export { test } from './fixtures';
+export { samplePath } from './sampleData';
+export { signIn } from './signIn';
