@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { useColors } from './theme';
+
+export interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Puts its children above everything else, over a backdrop that closes it. */
+export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+  const { scrim } = useColors();
+  const content = (
+    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      <Pressable
+        accessible={false}
+        importantForAccessibility="no"
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+      />
+      {children}
+    </View>
+  );
+
+  // On iOS a Modal is presented by the nearest view controller, and is lost if that one is already
+  // presenting or dismissing another. This overlay is added straight to the window.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}
