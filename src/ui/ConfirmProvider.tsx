@@ -1,5 +1,4 @@
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 
@@ -16,7 +15,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   const confirm = useCallback<Confirm>((next) => {
     // A question that is replaced counts as declined, so that no caller waits for ever.
     settle.current?.(false);
-    if (Platform.OS !== 'web') Keyboard.dismiss();
     setQuestion(next);
     return new Promise((resolve) => {
       settle.current = resolve;

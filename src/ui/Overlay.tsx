@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useColors } from './theme';
@@ -13,6 +13,10 @@ export interface OverlayProps {
 /** Puts its children above everything else, over a backdrop that closes it. */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const { scrim } = useColors();
+  // A keyboard left open by the screen behind would hide the sheet.
+  const [fieldBehind] = useState(() => TextInput.State.currentlyFocusedInput());
+  useEffect(() => fieldBehind?.blur(), [fieldBehind]);
+
   const content = (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
       <Pressable

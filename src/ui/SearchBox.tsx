@@ -30,7 +30,7 @@ export function SearchBox({ ref, ...props }: SearchBoxProps): ReactElement {
       placeholder={props.label}
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="search"
+      returnKeyType="search"
       {...props}
       ref={input}
       leading={<Search size={20} color={quiet} />}

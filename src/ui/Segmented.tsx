@@ -47,7 +47,7 @@ export function Segmented<T extends string>({
     >
       {options.map(({ icon: Glyph, ...option }) => {
         const checked = option.value === value;
-        const tone = checked ? 'ink' : 'quiet';
+        const tone = checked ? 'accent' : 'quiet';
         return (
           <Tappable
             key={option.value}
@@ -57,7 +57,7 @@ export function Segmented<T extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, checked && styles.checked]}
           >
-            {Glyph && <Glyph size={18} color={colors[tone]} />}
+            {Glyph && <Glyph size={18} color={checked ? colors.accentInk : colors.quiet} />}
             <Txt variant="smallStrong" tone={tone} center style={styles.label}>
               {option.label}
             </Txt>
@@ -88,6 +88,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: 'transparent',
     borderRadius: corners.md - 2,
   },
-  checked: { backgroundColor: colors.card, borderColor: colors.lineStrong },
+  checked: { backgroundColor: colors.card, borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -5,7 +6,6 @@ import {
   useWindowDimensions,
   type TextStyle,
 } from 'react-native';
-import { createContext, useContext } from 'react';
 
 const light = {
   page: '#F6F7F9',
@@ -33,7 +33,7 @@ const light = {
   onInverse: '#F2F4F7',
   accentOnInverse: '#9CBDFF',
   scrim: 'rgba(15,17,21,0.5)',
-  hover: 'rgba(18,22,28,0.05)',
+  hover: 'rgba(18,22,28,0.03)',
   pressed: 'rgba(18,22,28,0.12)',
 };
 
@@ -63,7 +63,7 @@ const dark: Colors = {
   onInverse: '#12161C',
   accentOnInverse: '#1F5AD0',
   scrim: 'rgba(0,0,0,0.65)',
-  hover: 'rgba(255,255,255,0.06)',
+  hover: 'rgba(255,255,255,0.03)',
   pressed: 'rgba(255,255,255,0.13)',
 };
 
