@@ -49,6 +49,9 @@ const wordedProps = [
   '(placeholder|alt|body|caption|detail|error|heading)',
 ];
 
+/** Props that hold such props, or more JSX. */
+const nestingProps = ['(options|screenOptions|actions?|header|footer|render.*|.*Component)'];
+
 module.exports = defineConfig([
   globalIgnores(['dist', 'data', '.expo', 'android', 'ios', 'coverage', 'test-results']),
   expo,
@@ -63,6 +66,11 @@ module.exports = defineConfig([
   {
     files: ['*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    // Only Metro needs settings spelled out, because it inlines them.
+    files: ['{server,scripts,e2e,bench}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
     files: ['**/*.{ts,tsx,mjs}'],
@@ -91,11 +99,11 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': { include: [...wordedProps, 'options', 'screenOptions'] },
+          'jsx-attributes': { include: [...wordedProps, ...nestingProps] },
           'object-properties': { include: wordedProps },
           'should-validate-template': true,
-          // Only what is shown directly counts: a call's arguments are keys, ids and formats.
-          callees: { exclude: ['.*'] },
+          // A call's arguments are keys, ids and formats, unless the call is one that wraps JSX.
+          callees: { include: [/(^|\.)(map|flatMap|from|memo|forwardRef|useMemo|useCallback)$/] },
           words: { exclude: [/^[^\p{L}]*$/u] },
         },
       ],

@@ -55,11 +55,22 @@ export async function finish(step, child) {
   if (status !== 0) throw new StepFailed(stopping ? 'Stopped.' : `${step} failed.`, status);
 }
 
+/** npm starts scripts through a shell, and Debian's dies of a signal without passing it on. */
+function stopWhenOrphaned() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    stopChildren();
+  }, 200).unref();
+}
+
 /** Runs a script's body, forwarding signals to its children and leaving none behind. */
 export async function runScript(/** @type {() => Promise<unknown>} */ body) {
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
     process.on(signal, () => stopChildren(signal));
   }
+  if (process.env.npm_lifecycle_event) stopWhenOrphaned();
   try {
     await body();
   } catch (error) {
