@@ -47,7 +47,6 @@ export function Segmented<T extends string>({
     >
       {options.map(({ icon: Glyph, ...option }) => {
         const checked = option.value === value;
-        const tone = checked ? 'accent' : 'quiet';
         return (
           <Tappable
             key={option.value}
@@ -58,7 +57,12 @@ export function Segmented<T extends string>({
             style={[styles.segment, checked && styles.checked]}
           >
             {Glyph && <Glyph size={18} color={checked ? colors.accentInk : colors.quiet} />}
-            <Txt variant="smallStrong" tone={tone} center style={styles.label}>
+            <Txt
+              variant="smallStrong"
+              tone={checked ? 'accent' : 'quiet'}
+              center
+              style={styles.label}
+            >
               {option.label}
             </Txt>
           </Tappable>
