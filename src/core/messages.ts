@@ -23,6 +23,8 @@ export const RULE_MESSAGES = {
   invalid: '{{reason}}',
   forbidden: 'Your role in this inventory does not allow that.',
   not_found: 'That does not exist, or is not shared with you.',
+  inventory_gone: 'This inventory has been deleted, or is no longer shared with you.',
+  still_downloading: 'Wait until this inventory has finished downloading.',
   id_taken: 'Something with this id exists already.',
   item_deleted: '“{{name}}” has been deleted.',
   folder_deleted: 'The folder “{{name}}” has been deleted.',
