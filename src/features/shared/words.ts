@@ -1,0 +1,33 @@
+import { createFieldRules } from '@/core/fields';
+import { describeRemarks, type Remark, RULE_MESSAGES, type Say } from '@/core/messages';
+import { createNumberText } from '@/core/numberText';
+import { deviceLocale, i18n, t } from '@/i18n';
+import { ApiError } from '@/services/api/client';
+import { troubleOf } from '@/services/sync/retry';
+import { showToast } from '@/ui/toast';
+
+/** The rules bring their own English, which a translation overrides under `rules.<code>`. */
+export const say: Say = (code, params) =>
+  i18n.t(`rules.${code}`, { defaultValue: RULE_MESSAGES[code], replace: params ?? {} });
+
+export const formRules = createFieldRules(say);
+export const numbers = createNumberText(deviceLocale);
+
+export function sayRemarks(...remarks: Remark[]): string {
+  return describeRemarks(remarks, say);
+}
+
+export function sayError(error: unknown): string {
+  if (error instanceof ApiError && error.status !== null) return error.message;
+  return t(`sync.${troubleOf(error)}`);
+}
+
+/** Shows why an edit was refused, if it was. Returns whether it went through. */
+export function accepted(refusal: Remark | null): boolean {
+  if (refusal) showToast({ message: sayRemarks(refusal), tone: 'danger' });
+  return refusal === null;
+}
+
+export function sayItemCount(count: number): string {
+  return t('folders.itemCount', { count, figure: numbers.quantity(String(count)) });
+}

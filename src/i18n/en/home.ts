@@ -1,0 +1,15 @@
+export const home = {
+  title: 'Inventories',
+  mine: 'My inventories',
+  shared: 'Shared with me',
+  emptyTitle: 'Create your first inventory',
+  emptyBody: 'An inventory holds your folders and items: a garage, a shop, a whole warehouse.',
+  newInventory: 'New inventory',
+  name: 'Name',
+  currency: 'Currency',
+  currencyHint: 'A three-letter code, such as USD, EUR or GBP.',
+  role: { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' },
+  goHome: 'Go to inventories',
+  missingTitle: 'Not found',
+  missingBody: 'This has been deleted, or is not shared with you.',
+} as const;

@@ -1,0 +1,18 @@
+export const signIn = {
+  tagline: 'Know what you have, and where it is.',
+  signIn: 'Sign in',
+  signUp: 'Create account',
+  toSignUp: 'New here? Create an account',
+  toSignIn: 'I already have an account',
+  name: 'Your name',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least {{min}} characters.',
+  server: 'Server address',
+  serverHint: 'Where your Stockroom server runs, such as stock.example.com.',
+  badServer: 'Enter an address, such as stock.example.com or 192.168.1.20:8080.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out with unsynced changes?',
+  signOutMessage_one: '{{count}} change stays on this device until you sign in here again.',
+  signOutMessage_other: '{{count}} changes stay on this device until you sign in here again.',
+} as const;
