@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { addMonths } from 'date-fns/addMonths';
+
 import type { User } from '@/core/model';
+import type { Plan } from '@/core/plans';
 
 import type { Db, UsersTable } from '../db/schema';
 import { HttpError } from '../http/errors';
@@ -48,6 +51,18 @@ export async function authenticate(db: Db, { email, password }: Credentials): Pr
 export async function readUser(db: Db, id: string): Promise<User> {
   return toUser(
     await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+  );
+}
+
+export async function setPlan(db: Db, id: string, plan: Plan): Promise<User> {
+  const renewsAt = plan === 'free' ? null : addMonths(new Date(), 1).toISOString();
+  return toUser(
+    await db
+      .updateTable('users')
+      .set({ plan, plan_renews_at: renewsAt })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(),
   );
 }
 

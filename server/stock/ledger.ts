@@ -17,6 +17,9 @@ import { totalsFromColumns, totalsToColumns } from '../inventories/summaries';
 import { storeRows } from './rows';
 import { WorkingSet } from './workingSet';
 
+// No queue has seen a direct write, not even its author's, so it matches no device.
+const NO_DEVICE = 'direct';
+
 /** The one way that stock is written: rows, Movements, totals and version in one transaction. */
 export class Ledger {
   readonly stock: WorkingSet;
@@ -68,7 +71,7 @@ export class Ledger {
 
   /** For a caller who is waiting: a refusal is thrown, and undoes the whole transaction. */
   async applyDirect(rule: Rule): Promise<Effect> {
-    const outcome = await this.apply(rule, { deviceId: this.access.userId, queued: false });
+    const outcome = await this.apply(rule, { deviceId: NO_DEVICE, queued: false });
     if (outcome.status === 'refused') throw refusalError(outcome.refusal);
     return outcome;
   }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { barcodeKey, cleanScan } from '@/core/barcode';
+import { cleanScan, keysToTry } from '@/core/barcode';
 import { idRule } from '@/core/fields';
 import type { Entity } from '@/core/model';
 
@@ -35,13 +35,16 @@ export async function listRows(
   if (entity === 'item' && folderId !== undefined) {
     query = query.where('folder_id', folderId === null ? 'is' : '=', folderId);
   }
-  // A code has one holder, and asking for an order would steer the query off the code's index.
-  query =
-    entity === 'item' && barcode !== undefined
-      ? query.where('barcode_key', '=', barcodeKey(cleanScan(barcode)))
-      : query.orderBy('id');
+  if (entity === 'item' && barcode !== undefined) {
+    // A code has one holder, and asking for an order would steer the query off the code's index.
+    for (const key of keysToTry(cleanScan(barcode))) {
+      const rows = await query.where('barcode_key', '=', key).execute();
+      if (rows.length) return { rows, next: null };
+    }
+    return { rows: [], next: null };
+  }
 
-  const found = await query.execute();
+  const found = await query.orderBy('id').execute();
   const rows = found.slice(0, limit);
   return { rows, next: found.length > limit ? (rows.at(-1)?.id ?? null) : null };
 }

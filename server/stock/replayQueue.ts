@@ -1,7 +1,8 @@
 import type { Change } from '@/core/changes';
 import { parseCursor } from '@/core/cursor';
+import { idRule } from '@/core/fields';
 import { describeRemarks, type Remark } from '@/core/messages';
-import { parseChange, type ParsedChange } from '@/core/parseChange';
+import { type ParsedChange, parseQueuedChange } from '@/core/parseChange';
 import type { ChangeResult, SyncRequest } from '@/core/protocol';
 import { can } from '@/core/roles';
 import { ruleFor } from '@/core/rules/decide';
@@ -37,7 +38,7 @@ export async function replayQueue(ledger: Ledger, request: SyncRequest): Promise
   const fresh = new Map<string, ParsedChange>();
   for (const change of request.changes) {
     if (receipts.has(change.id) || fresh.has(change.id)) continue;
-    fresh.set(change.id, can(role, 'edit') ? parseChange(change) : FORBIDDEN);
+    fresh.set(change.id, can(role, 'edit') ? parseQueuedChange(change) : FORBIDDEN);
   }
   await ledger.preload([...fresh.values()].flatMap((parsed) => (parsed.ok ? parsed.change : [])));
 
@@ -61,7 +62,7 @@ export async function replayQueue(ledger: Ledger, request: SyncRequest): Promise
       remarks: remarks.length ? JSON.stringify(remarks) : null,
     };
     receipts.set(id, receipt);
-    issued.push(receipt);
+    if (parsed.ok || idRule.safeParse(id).success) issued.push(receipt);
   }
 
   // A viewer writes nothing at all, not even receipts.

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
 import { type Change, OPS, PAYLOADS } from './changes';
-import { describeIssues } from './fields';
+import { describeIssues, idRule } from './fields';
 import type { Remark } from './messages';
 import { ENTITIES } from './model';
+
+const changeIdSchema = z.object({ id: idRule });
 
 const envelopeSchema = z.object({
   entity: z.enum(ENTITIES),
@@ -21,6 +23,12 @@ export function parseChange(input: unknown): ParsedChange {
   if (!parsed.success) return invalid(parsed.error);
   // The schema was picked by entity and op, which the compiler cannot follow.
   return { ok: true, change: { entity, op, payload: parsed.data } as Change };
+}
+
+/** A queued change also needs an id, which its receipt is kept under. */
+export function parseQueuedChange(input: unknown): ParsedChange {
+  const id = changeIdSchema.safeParse(input);
+  return id.success ? parseChange(input) : invalid(id.error);
 }
 
 function invalid(error: z.ZodError): ParsedChange {

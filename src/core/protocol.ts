@@ -13,6 +13,7 @@ import {
   unitSchema,
   userSchema,
 } from './model';
+import { PLANS } from './plans';
 import { ROLES } from './roles';
 
 export const errorReplySchema = z.object({
@@ -31,6 +32,10 @@ export const signInRequestSchema = z.object({
 });
 
 export const signInReplySchema = z.object({ token: z.string(), user: userSchema });
+
+export const planRequestSchema = z.object({ plan: z.enum(PLANS) });
+
+export const deleteAccountRequestSchema = signInRequestSchema.pick({ password: true });
 
 export const inventoryRequestSchema = z.object({
   id: idRule.optional(),
@@ -54,8 +59,8 @@ export const syncRequestSchema = z.object({
   /** Empty asks for a first page; absent asks for no page. */
   since: z.string().nullish(),
   deviceId: idRule.optional(),
-  /** Only the ids are checked here, so that one bad change cannot fail the others. */
-  changes: z.array(z.looseObject({ id: idRule })).default([]),
+  /** Each is checked later and by itself, so that one bad change cannot fail the others. */
+  changes: z.array(z.looseObject({ id: z.string().toLowerCase() }).catch({ id: '' })).default([]),
 });
 
 const remarkSchema = z.object({

@@ -3,8 +3,9 @@ const ACCENTS = /[\u0300-\u036f]/g;
 
 /** Lower case without accents. */
 export function foldCase(text: string): string {
-  const lower = text.toLowerCase();
-  return NOT_ASCII.test(lower) ? lower.normalize('NFKD').replace(ACCENTS, '') : lower;
+  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  // Lower case comes second, as ™ unfolds to capitals. A half-typed Greek word ends in ς too.
+  return text.normalize('NFKD').toLowerCase().replace(ACCENTS, '').replace(/ς/g, 'σ');
 }
 
 /**
