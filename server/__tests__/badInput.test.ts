@@ -1,5 +1,6 @@
 import { LIMITS } from '@/core/limits';
 
+import { Ledger } from '../stock/ledger';
 import { change, inventoryPerTest, type TestInventory } from '../testing/testInventory';
 import { refusal, type TestServer } from '../testing/testServer';
 
@@ -66,11 +67,16 @@ test('too many changes or bytes is a 413 that names the limit', async () => {
   expect(await inventory.summary()).toMatchObject({ itemCount: 0 });
 });
 
-test('a fault half way through a write is a 500, and undoes it', async () => {
+test('a fault at the end of a write is a 500, and undoes it', async () => {
   server.backend.log.level = 'silent';
-  await server.backend.db.schema.dropTable('movements').execute();
+  const before = await server.dump();
+  const { store } = Ledger.prototype;
+  jest.spyOn(Ledger.prototype, 'store').mockImplementationOnce(async function (this: Ledger) {
+    await store.call(this);
+    throw new Error('The disk is full.');
+  });
   const create = change('item', 'create', { name: 'Bolt' });
   expect(await inventory.post([create])).toEqual(refusal(500, 'server_fault'));
-  expect((await inventory.changes()).items).toEqual([]);
-  expect(await server.backend.db.selectFrom('receipts').selectAll().execute()).toEqual([]);
+  expect(await server.dump()).toEqual(before);
+  expect(await inventory.sync([create])).toMatchObject([{ status: 'applied' }]);
 });

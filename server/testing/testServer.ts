@@ -11,7 +11,6 @@ import { readSettings } from '../settings';
 export interface Reply {
   status: number;
   /** Untyped, because the tests are what checks its shape. */
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any
   body: any;
 }
 
