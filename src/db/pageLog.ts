@@ -1,26 +1,30 @@
-import { parseCursor } from '@/core/cursor';
+import { formatCursor, parseCursor } from '@/core/cursor';
 import type { ChangesPage, PageRows } from '@/core/protocol';
 
-import type { PageStore } from './pageStoreContract';
+import type { PageStore, StoredPage } from './pageStoreContract';
 
-/** Raise it with a migration in `readPages` whenever a stored page changes its shape. */
+/** Raise it with a migration in `decode` whenever a stored page changes its shape. */
 const FORMAT = 1;
 const ITEMS_PER_MERGED_PAGE = 2_000;
 const MOST_SMALL_PAGES = 200;
 
-type LoggedPage = ChangesPage & { format: number; key: number };
+type LoggedPage = ChangesPage & {
+  format: number;
+  key: number;
+  /** The cursor that this page continues. */
+  since: string | null;
+};
 
+/** Stores pages that follow one another, the first of them after the cursor `since`. */
 export async function appendPages(
   store: PageStore,
   inventoryId: string,
+  since: string | null,
   pages: readonly ChangesPage[],
 ): Promise<void> {
   const start = pages.findLastIndex(({ reset }) => reset);
-  await store.write(
-    inventoryId,
-    start < 0 ? [] : 'all',
-    pages.slice(Math.max(start, 0)).map(encode),
-  );
+  const encoded = pages.map((page, index) => encode(page, pages[index - 1]?.cursor ?? since));
+  await store.write(inventoryId, start < 0 ? [] : 'all', encoded.slice(Math.max(start, 0)));
 }
 
 /**
@@ -28,17 +32,27 @@ export async function appendPages(
  * appear many times and in any order; the highest version counts.
  */
 export async function readPages(store: PageStore, inventoryId: string): Promise<LoggedPage[]> {
-  const pages = (await store.read(inventoryId)).map(({ key, json }): LoggedPage => ({
-    ...(JSON.parse(json) as LoggedPage),
-    key,
-  }));
-  const epochOf = (page: ChangesPage | undefined): unknown => parseCursor(page?.cursor)?.epoch;
+  const pages = decode(await store.read(inventoryId));
   const first = pages.find(({ reset }) => reset);
-  // Pages that continue no download are leftovers of a copy that another tab cleared.
-  if (!first || pages.some(({ format }) => format !== FORMAT)) return [];
-  return pages
-    .filter((page) => epochOf(page) === epochOf(first))
-    .map((page, index) => ({ ...page, reset: index === 0 }));
+  const reach = parseCursor(first?.cursor);
+  if (!first || !reach) return [];
+
+  const rest = pages
+    .flatMap((page) => {
+      const [from, to] = [parseCursor(page.since), parseCursor(page.cursor)];
+      return !page.reset && from && to?.epoch === reach.epoch ? { page, from, to } : [];
+    })
+    .sort((a, b) => a.from.itemsUpTo - b.from.itemsUpTo || a.from.head - b.from.head);
+
+  const unbroken = [first];
+  for (const { page, from, to } of rest) {
+    // Another tab began the download again. A cursor past the gap would skip its rows for good.
+    if (from.head > reach.head || from.itemsUpTo > reach.itemsUpTo) continue;
+    reach.head = Math.max(reach.head, to.head);
+    reach.itemsUpTo = Math.max(reach.itemsUpTo, to.itemsUpTo);
+    unbroken.push({ ...page, cursor: formatCursor(reach) });
+  }
+  return unbroken;
 }
 
 /** Folds the log into few pages once it is mostly small or outdated ones. */
@@ -67,17 +81,22 @@ export async function compactPages(
     fieldDefs: [],
   };
   const merged = [
-    encode({
-      ...blank,
-      reset: true,
-      settled: pages.flatMap(({ settled }) => settled.filter(isQueued)),
-      folders: newest(pages, 'folders'),
-      units: newest(pages, 'units'),
-      fieldDefs: newest(pages, 'fieldDefs'),
-    }),
+    encode(
+      {
+        ...blank,
+        reset: true,
+        settled: pages.flatMap(({ settled }) => settled.filter(isQueued)),
+        folders: newest(pages, 'folders'),
+        units: newest(pages, 'units'),
+        fieldDefs: newest(pages, 'fieldDefs'),
+      },
+      null,
+    ),
   ];
   for (let start = 0; start < items.length; start += ITEMS_PER_MERGED_PAGE) {
-    merged.push(encode({ ...blank, items: items.slice(start, start + ITEMS_PER_MERGED_PAGE) }));
+    merged.push(
+      encode({ ...blank, items: items.slice(start, start + ITEMS_PER_MERGED_PAGE) }, last.cursor),
+    );
     // Lets the screen draw between pages.
     await new Promise((resume) => setTimeout(resume, 0));
   }
@@ -88,8 +107,18 @@ export async function compactPages(
   );
 }
 
-function encode(page: ChangesPage): string {
-  return JSON.stringify({ format: FORMAT, ...page });
+function encode(page: ChangesPage, since: string | null): string {
+  return JSON.stringify({ format: FORMAT, since, ...page });
+}
+
+/** The server has every row, so a log that cannot be understood is downloaded again. */
+function decode(stored: readonly StoredPage[]): LoggedPage[] {
+  try {
+    const pages = stored.map(({ key, json }) => ({ ...(JSON.parse(json) as LoggedPage), key }));
+    return pages.every(({ format }) => format === FORMAT) ? pages : [];
+  } catch {
+    return [];
+  }
 }
 
 function newest<List extends keyof PageRows>(

@@ -4,6 +4,7 @@ import type { OpenPageStore, StoredPage } from './pageStoreContract';
 
 const SCHEMA = `
   pragma journal_mode = wal;
+  pragma synchronous = full;
   create table if not exists pages (
     key integer primary key autoincrement,
     account text not null,
@@ -24,6 +25,13 @@ export const openPageStore: OpenPageStore = async (account) => {
     return turn;
   }
   await inTurn(() => db.execAsync(SCHEMA));
+
+  async function holdsAll(inventoryId: string, keys: readonly number[]): Promise<boolean> {
+    const sql = 'select key from pages where account = ? and inventory_id = ?';
+    const rows = await db.getAllAsync<{ key: number }>(sql, account, inventoryId);
+    const held = new Set(rows.map(({ key }) => key));
+    return keys.every((key) => held.has(key));
+  }
 
   return {
     inventoryIds: () =>
@@ -46,6 +54,7 @@ export const openPageStore: OpenPageStore = async (account) => {
             const sql = 'delete from pages where account = ? and inventory_id = ?';
             await db.runAsync(sql, account, inventoryId);
           } else {
+            if (remove.length && !(await holdsAll(inventoryId, remove))) return;
             for (const key of remove) await db.runAsync('delete from pages where key = ?', key);
           }
           for (const json of add) {

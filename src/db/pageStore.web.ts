@@ -37,8 +37,12 @@ export const openPageStore: OpenPageStore = async (accountKey) => {
       // The queue lets go of a change once its rows are here, so they must really be on disk.
       const { store, done } = db.transaction('pages', 'readwrite', { durability: 'strict' });
       const change = async (): Promise<unknown> => {
-        const keys =
-          remove === 'all' ? await store.index('inventoryId').getAllKeys(inventoryId) : remove;
+        const removes = remove === 'all' || remove.length > 0;
+        const held = new Set(
+          removes ? await store.index('inventoryId').getAllKeys(inventoryId) : [],
+        );
+        const keys = remove === 'all' ? [...held] : remove;
+        if (!keys.every((key) => held.has(key))) return undefined;
         return Promise.all([
           ...keys.map((key) => store.delete(key)),
           ...add.map((json) => store.add({ inventoryId, json })),

@@ -12,7 +12,10 @@ export interface PageStore {
   inventoryIds(): Promise<string[]>;
   /** In the order of their keys. */
   read(inventoryId: string): Promise<StoredPage[]>;
-  /** Takes out the pages named, or `all`, and adds new ones after whatever is left. */
+  /**
+   * Takes out the pages named, or `all`, and adds new ones after whatever is left. It does nothing
+   * if a named page is gone, so that a slow compaction cannot bring back a cleared copy.
+   */
   write(
     inventoryId: string,
     remove: readonly number[] | 'all',

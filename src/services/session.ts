@@ -11,6 +11,7 @@ import type { SavedSignIn } from './account/savedSignInContract';
 import { type ApiClient, createApiClient } from './api/client';
 import { type Copies, createCopies } from './sync/copies';
 import { createEditor, type Editor } from './sync/editor';
+import { holdInheritedSteps } from './sync/inheritedSteps';
 import { createListWatcher, type ListWatcher } from './sync/listWatcher';
 import { createSyncer, type Syncer } from './sync/syncer';
 
@@ -60,16 +61,33 @@ export async function openSession(
   ]);
   if (!store.getState().account.user) store.dispatch(userLoaded(user));
 
-  const api = createApiClient({ serverUrl, token, onSignedOut, adapter });
+  let ended = false;
+  const api = createApiClient({
+    serverUrl,
+    token,
+    adapter,
+    // Every request under way meets the same 401, and a late one must not end the next session.
+    onSignedOut() {
+      if (ended) return;
+      ended = true;
+      onSignedOut();
+    },
+  });
   const copies = createCopies(pageStore, store, { userId: user.id, deviceId });
-  const editor = createEditor({ store, newId, onSendable: (id) => void syncer.request(id) });
-  const syncer = createSyncer({ api, store, copies, isHeld: editor.isHeld });
+  const onSendable = (inventoryId: string): void => void syncer.request(inventoryId);
+  const editor = createEditor({ store, newId, onSendable });
+  const inherited = holdInheritedSteps(store, onSendable);
+  const isHeld = (id: string): boolean => editor.isHeld(id) || inherited.isHeld(id);
+  const syncer = createSyncer({ api, store, copies, isHeld });
   const listWatcher = createListWatcher({ api, store, copies, syncer });
 
   async function close(): Promise<void> {
-    syncer.stop();
-    listWatcher.pause();
+    ended = true;
+    const exchangesEnded = syncer.stop();
+    listWatcher.stop();
+    inherited.stop();
     editor.release();
+    await exchangesEnded;
     await store.flush();
   }
 

@@ -17,6 +17,16 @@ export function nextOrder(entries: readonly Entry[]): number {
   return Math.max(Date.now(), (entries.at(-1)?.order ?? 0) + 1);
 }
 
+/** An entry as it is stored now, which another tab may have changed. */
+export async function readEntry<E extends Entry>(
+  keyValues: KeyValues,
+  prefix: string,
+  id: string,
+): Promise<E | null> {
+  const json = await keyValues.getItem(`${prefix}/${id}`);
+  return json === null ? null : (JSON.parse(json) as E);
+}
+
 /**
  * A redux-persist storage that keeps each entry of a list under a key of its own. A tap then
  * writes one small value however long the list is, no value nears Android's 2 MB limit, and two

@@ -21,7 +21,8 @@ export const noticesSlice = createSlice({
   reducers: {
     noticesAdded(state, { payload }: PayloadAction<Notice[]>) {
       const known = new Set(state.entries.map(({ id }) => id));
-      state.entries.push(...payload.filter(({ id }) => !known.has(id)));
+      // A whole queue can be refused at once, which is too many to pass as arguments.
+      for (const notice of payload) if (!known.has(notice.id)) state.entries.push(notice);
     },
     noticesDismissed(state, { payload }: PayloadAction<string[]>) {
       const dismissed = new Set(payload);

@@ -4,7 +4,12 @@ import type { PendingChange } from '@/core/changes';
 
 import type { Entry, EntryList } from './entryStorage';
 
-export type QueuedChange = PendingChange & Entry & { inventoryId: string };
+export type QueuedChange = PendingChange &
+  Entry & {
+    inventoryId: string;
+    /** Made by the stepper, and so open to amendment for a moment after `queuedAt`. */
+    stepped?: true;
+  };
 
 export const changesQueued = createAction<readonly QueuedChange[]>('queue/queued');
 /** Replaces a stepper's change while it is still held back. A sent change is never amended. */

@@ -3,7 +3,12 @@ import { secretSlot } from './secretSlot';
 
 export async function readSavedSignIn(): Promise<SavedSignIn | null> {
   const json = await secretSlot.read();
-  return json === null ? null : (savedSignInSchema.safeParse(JSON.parse(json)).data ?? null);
+  try {
+    return json === null ? null : savedSignInSchema.parse(JSON.parse(json));
+  } catch {
+    // Signing in again mends it, where an error would stop every start.
+    return null;
+  }
 }
 
 export function saveSignIn(signIn: SavedSignIn): Promise<void> {

@@ -42,6 +42,7 @@ export function createCopies(
     const pages = await readPages(pageStore, inventoryId);
     const queue = queueOf(store.getState(), inventoryId);
     const copy = new InventoryCopy({ ...owner, inventoryId });
+    // Pages first, so that the queue is replayed once, and without what they have settled.
     copy.acceptPages(pages);
     copy.showQueue(queue);
     copy.subscribe(announce);
@@ -68,7 +69,7 @@ export function createCopies(
     opened: () => [...inMemory.values()],
     storedIds: () => pageStore.inventoryIds(),
     async accept(copy, pages) {
-      await appendPages(pageStore, copy.owner.inventoryId, pages);
+      await appendPages(pageStore, copy.owner.inventoryId, copy.cursor, pages);
       copy.acceptPages(pages);
     },
     async forget(inventoryId) {

@@ -6,7 +6,7 @@ import { parseChange } from '@/core/parseChange';
 import { can } from '@/core/roles';
 import type { InventoryCopy } from '@/db/inventoryCopy';
 import { nextOrder } from '@/store/entryStorage';
-import { changeAmended, changesQueued, type QueuedChange } from '@/store/queue';
+import { changeAmended, changesQueued, changesRetired, type QueuedChange } from '@/store/queue';
 import { selectInventory } from '@/store/selectors';
 import type { AppStore } from '@/store/store';
 
@@ -98,10 +98,18 @@ export function createEditor({ store, newId, onSendable }: Parts): Editor {
     const open = batch;
     const delta = addQuantities(open?.delta ?? '0', tap);
     const [first] = entries as [QueuedChange];
-    const entry = open ? { ...open.entry, ...adjustment(delta), queuedAt: first.queuedAt } : first;
+    const entry: QueuedChange = open
+      ? { ...open.entry, ...adjustment(delta), queuedAt: first.queuedAt }
+      : { ...first, stepped: true };
     if (open) clearTimeout(open.timer);
-    batch = { entry, delta, timer: setTimeout(release, STEP_BATCH_MS) };
-    store.dispatch(open ? changeAmended(entry) : changesQueued([entry]));
+    if (delta === '0') {
+      // Taps that cancel out are no edit, and must not revive or touch the item on the server.
+      batch = null;
+      store.dispatch(changesRetired([entry.id]));
+    } else {
+      batch = { entry, delta, timer: setTimeout(release, STEP_BATCH_MS) };
+      store.dispatch(open ? changeAmended(entry) : changesQueued([entry]));
+    }
     void store.flush();
     return null;
   }

@@ -6,7 +6,7 @@ import type { AppStore } from '@/store/store';
 import type { ApiClient } from '../api/client';
 import { getInventories } from '../api/inventories';
 import type { Copies } from './copies';
-import { retryDelay, troubleOf } from './retry';
+import { mayPass, retryDelay, troubleOf } from './retry';
 import type { Syncer } from './syncer';
 
 // A busy inventory has news all the time; this bounds how often a device asks.
@@ -20,6 +20,8 @@ export interface ListWatcher {
   /** Starts afresh, and resolves once the list has arrived or the attempt has failed. */
   refresh(): Promise<void>;
   pause(): void;
+  /** For good: a later `refresh` does nothing. */
+  stop(): void;
 }
 
 interface Parts {
@@ -33,6 +35,7 @@ export function createListWatcher({ api, store, copies, syncer }: Parts): ListWa
   let current = new AbortController();
   let next: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let stopped = false;
 
   async function catchUp(inventories: InventorySummary[]): Promise<void> {
     for (const { id, cursor } of inventories) {
@@ -59,7 +62,7 @@ export function createListWatcher({ api, store, copies, syncer }: Parts): ListWa
     } catch (error) {
       if (signal.aborted) return;
       store.dispatch(listAttempted(troubleOf(error)));
-      next = setTimeout(() => void ask(signal), retryDelay(++failures));
+      if (mayPass(error)) next = setTimeout(() => void ask(signal), retryDelay(++failures));
     }
   }
 
@@ -70,10 +73,15 @@ export function createListWatcher({ api, store, copies, syncer }: Parts): ListWa
 
   return {
     pause,
-    refresh() {
+    stop() {
+      stopped = true;
+      pause();
+    },
+    async refresh() {
+      if (stopped) return;
       pause();
       current = new AbortController();
-      return ask(current.signal);
+      await ask(current.signal);
     },
   };
 }

@@ -10,6 +10,12 @@ export function retryDelay(failures: number): number {
   return Math.min(FIRST_DELAY_MS * 2 ** (failures - 1), LONGEST_DELAY_MS);
 }
 
+/** A 4xx other than 429 is the server's verdict: the same request would only get it again. */
+export function mayPass(error: unknown): boolean {
+  const status = error instanceof ApiError ? error.status : null;
+  return status === null || status === 429 || status >= 500;
+}
+
 /** Sync does only two things that can fail: it calls the server and it writes to the device. */
 export function troubleOf(error: unknown): Trouble {
   if (!(error instanceof ApiError)) return 'storage';

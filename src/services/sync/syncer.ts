@@ -1,7 +1,7 @@
 import { syncAttempted } from '@/store/connection';
 
 import { createExchange, type Exchange, type ExchangeParts } from './exchange';
-import { retryDelay, troubleOf } from './retry';
+import { mayPass, retryDelay, troubleOf } from './retry';
 
 /** Keeps one exchange in flight for each inventory that needs one, and retries with backoff. */
 export interface Syncer {
@@ -9,7 +9,8 @@ export interface Syncer {
   request(inventoryId: string): Promise<void>;
   /** Cuts short every wait after a failure. */
   retryNow(): void;
-  stop(): void;
+  /** Resolves once no exchange is left that could still write to the device. */
+  stop(): Promise<void>;
 }
 
 interface Lane {
@@ -36,6 +37,7 @@ export function createSyncer(parts: ExchangeParts): Syncer {
     } catch (error) {
       if (stopped.signal.aborted) return;
       parts.store.dispatch(syncAttempted({ inventoryId, trouble: troubleOf(error) }));
+      if (!mayPass(error)) return;
       lane.retry = setTimeout(() => endWait(inventoryId, lane), retryDelay(++lane.failures));
     } finally {
       lane.running = null;
@@ -64,9 +66,10 @@ export function createSyncer(parts: ExchangeParts): Syncer {
   return {
     request,
     retryNow: () => lanes.forEach((lane, inventoryId) => endWait(inventoryId, lane)),
-    stop() {
+    async stop() {
       stopped.abort();
       for (const { retry } of lanes.values()) if (retry !== null) clearTimeout(retry);
+      await Promise.all([...lanes.values()].map(({ running }) => running));
     },
   };
 }
