@@ -1,7 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import { idOf } from '@/testing/idOf';
-import { adjust, INVENTORY, newItem, noAnswer, syncWorld, until } from '@/testing/syncWorld';
+import { adjust, newItem, noAnswer, syncWorld, until } from '@/testing/syncWorld';
 
 const world = syncWorld();
 
