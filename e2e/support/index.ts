@@ -3,3 +3,4 @@ export { change, type Account, type Change } from './api';
 export { test } from './fixtures';
 export { samplePath } from './sampleData';
 export { signIn } from './signIn';
+export * from './screens';

@@ -50,7 +50,7 @@ export function Breadcrumb({ folderId }: { folderId: FolderRef }): ReactElement 
           <Tappable
             role="link"
             label={crumb.name}
-            onPress={() => router.navigate(crumb.address)}
+            onPress={() => router.dismissTo(crumb.address)}
             style={styles.crumb}
           >
             <Txt

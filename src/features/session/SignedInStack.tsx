@@ -1,4 +1,4 @@
-import { Redirect, Stack, usePathname } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
@@ -7,6 +7,7 @@ import { useColors } from '@/ui/theme';
 
 import { SyncReporter } from '../sync/SyncReporter';
 import { useSessionControl } from './SessionProvider';
+import { ToSignIn } from './ToSignIn';
 import { SessionContext } from './useSession';
 
 const MODAL =
@@ -17,16 +18,11 @@ const MODAL =
       } as const)
     : ({ presentation: 'modal' } as const);
 
-/** The screens behind the sign-in. A visitor's address is kept for after it. */
-export function SignedInStack(): ReactElement | null {
+/** The screens behind the sign-in. */
+export function SignedInStack(): ReactElement {
   const { session, signedOut } = useSessionControl();
-  const path = usePathname();
   const colors = useColors();
-  if (!session) {
-    if (path === '/sign-in') return null;
-    const params = signedOut || path === '/' ? {} : { next: path };
-    return <Redirect href={{ pathname: '/sign-in', params }} />;
-  }
+  if (!session) return <ToSignIn comeBack={!signedOut} />;
   return (
     <SessionContext value={session}>
       <Provider store={session.store}>
@@ -35,6 +31,8 @@ export function SignedInStack(): ReactElement | null {
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
         >
           <Stack.Screen name="index" />
+          {/* One screen for each folder, so that the breadcrumb can go back to the right one. */}
+          <Stack.Screen name="folder/[id]" dangerouslySingular />
           <Stack.Screen name="inventory/[id]/new-item" options={MODAL} />
           <Stack.Screen name="item/[id]/edit" options={MODAL} />
         </Stack>
