@@ -23,7 +23,7 @@ export async function watchInventories(
   hungUp.addEventListener('abort', wake);
   try {
     // Something may have been written before the listening began.
-    if ((await listInventories(db, userId)).tag === tag) await woken;
+    if ((await listInventories(db, userId)).tag === tag && !hungUp.aborted) await woken;
     return await listInventories(db, userId);
   } finally {
     stop();

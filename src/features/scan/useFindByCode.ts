@@ -9,8 +9,6 @@ import { useInventory } from '../inventory/useInventory';
 import { newItemAddress } from '../shared/addresses';
 import { formRules, say } from '../shared/words';
 
-const AGREEMENT_MS = 2_000;
-
 interface CodeFinder {
   find(raw: string, source: 'camera' | 'keyboard'): void;
   /** Why the last code opened nothing. */
@@ -23,7 +21,7 @@ export function useFindByCode(folderId: FolderRef): CodeFinder {
   const { id, copy, canEdit } = useInventory();
   const [problem, setProblem] = useState<string>();
   const left = useRef(false);
-  const lastRead = useRef(new Map<string, number>());
+  const readBefore = useRef(new Set<string>());
 
   function open(address: Href): void {
     left.current = true;
@@ -40,8 +38,8 @@ export function useFindByCode(folderId: FolderRef): CodeFinder {
     if (item) return open(`/item/${item.id}`);
 
     // A blurred frame can decode to a wrong code with a valid check digit, but rarely twice.
-    const confirmed = Date.now() - (lastRead.current.get(code) ?? 0) < AGREEMENT_MS;
-    lastRead.current.set(code, Date.now());
+    const confirmed = readBefore.current.has(code);
+    readBefore.current.add(code);
     if (source === 'camera' && !confirmed) return;
 
     if (!copy.complete) setProblem(say('still_downloading'));
