@@ -124,3 +124,17 @@ test('a token that the server no longer takes leads to Sign-in and back', async 
     .poll(async () => (await account.call('GET', `/inventories/${id}`)).folderCount)
     .toBe(1);
 });
+
+test('the breadcrumb goes back to the folder that it names', async ({ page, account }) => {
+  await account.createInventory('Depot');
+  await signIn(page, account);
+  await button(page, /^Depot,/).click();
+  for (const name of ['Aisle', 'Shelf', 'Bin']) {
+    await addFolder(page, name);
+    await button(page, new RegExp(`^${name},`)).click();
+  }
+  await page.getByRole('link', { name: 'Aisle' }).filter({ visible: true }).click();
+  await expectTotals(page, 2, 0, 0, '$0.00');
+  await button(page, 'Back').click();
+  await expectTotals(page, 3, 0, 0, '$0.00');
+});
