@@ -43,7 +43,11 @@ export function updateFolder(draft: Draft, payload: Payload<'folder', 'update'>)
 
   if (before.deletedAt !== null) {
     if (!payload.restore) refuse('folder_deleted', { name: before.name, folderId: before.id });
-    restoreFolder(draft, folder);
+    const parentId =
+      payload.parentId === undefined
+        ? before.parentId
+        : (destination(draft, payload.parentId, folder.name)?.id ?? null);
+    restoreFolder(draft, { ...folder, parentId });
   } else if (payload.parentId === undefined || payload.parentId === before.parentId) {
     draft.writes.push({ entity: 'folder', row: folder });
   } else {

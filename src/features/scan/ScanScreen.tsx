@@ -42,7 +42,6 @@ export function ScanScreen({ folderId }: { folderId: FolderRef }): ReactElement 
           error={problem}
           autoCapitalize="none"
           autoCorrect={false}
-          enterKeyHint="search"
           onChangeText={setTyped}
           onSubmitEditing={findTyped}
           trailing={<IconButton icon={ArrowRight} label={t('scan.find')} onPress={findTyped} />}
