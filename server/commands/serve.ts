@@ -22,7 +22,8 @@ export async function serve(settings: Settings, siteDir: string): Promise<void> 
       `Cannot listen on ${settings.host}:${settings.port}; set PORT or HOST. (${String(error)})`,
     );
   }
-  console.log(`Stockroom is running at ${settings.publicUrl ?? addressOf(server.address())}`);
+  console.log(`Stockroom is running at ${addressOf(server.address())}`);
+  if (settings.publicUrl) console.log(`Its public address is ${settings.publicUrl}`);
 
   await new Promise((stop) => ['SIGINT', 'SIGTERM'].forEach((name) => process.on(name, stop)));
   const closed = once(server.close(), 'close');
