@@ -9,6 +9,7 @@ const esModules = [
   'lucide-react-native',
   'd3-',
   'internmap',
+  'uuid',
 ];
 
 const shared = {

@@ -24,3 +24,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// These libraries publish no stand-in that works, so each has one of our own.
+jest.mock('expo-camera', () => jest.requireActual('./camera'));
+jest.mock('expo-secure-store', () => jest.requireActual('./secureStore'));
+jest.mock('expo-sqlite', () => jest.requireActual('../sqliteStandIn'));
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: (count: number) =>
+    new Uint8Array(jest.requireActual('node:crypto').randomBytes(count)),
+}));
