@@ -47,8 +47,7 @@ test('an edited quantity adds to what another device did meanwhile', async () =>
   await expectOnServer('15');
 });
 
-// A known fault: the form's `busy` takes a render to turn true, so both submissions get through.
-test.failing('Done and Save in the same instant change the quantity once', async () => {
+test('Done and Save in the same instant change the quantity once', async () => {
   await tap('Edit');
   await fill({ Quantity: '5' });
   const field = screen.getByLabelText('Quantity');

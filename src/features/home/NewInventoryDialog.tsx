@@ -41,17 +41,19 @@ export function NewInventoryDialog({ onClose }: { onClose: () => void }): ReactE
   });
   const busy = formState.isSubmitting;
   const onSubmit = (): void => void (busy || submit());
+  // A request that has been sent cannot be called back.
+  const cancel = (): void => void (busy || onClose());
 
   return (
     <Dialog
       title={t('home.newInventory')}
-      onClose={onClose}
+      onClose={cancel}
       footer={
         <FormButtons
           action={t('common.create')}
           busy={busy}
           onSubmit={onSubmit}
-          onCancel={onClose}
+          onCancel={cancel}
         />
       }
     >

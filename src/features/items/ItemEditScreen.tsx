@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -63,7 +63,10 @@ export function ItemEditScreen({ opened, folderId, barcode }: Props): ReactEleme
     return payload ? [{ entity: 'item', op: 'update', payload }] : [];
   }
 
-  const submit = handleSubmit((checked) => {
+  // Two presses can arrive before the next render, and would send a change of quantity twice.
+  const saved = useRef(false);
+  function commit(checked: CheckedItem): void {
+    if (saved.current) return;
     const refusal = editor.submitAll(inventory.copy, changesFor(checked));
     if (refusal) {
       return setError(refusal.code === 'barcode_taken' ? 'barcode' : 'root', {
@@ -71,12 +74,12 @@ export function ItemEditScreen({ opened, folderId, barcode }: Props): ReactEleme
       });
     }
     if (!opened) showToast({ message: t('items.saved', { name: checked.name }), tone: 'success' });
+    saved.current = true;
     liftGuard();
     leave();
-  });
-  // A second press would send a change of quantity twice.
+  }
   const busy = isSubmitting || isSubmitSuccessful;
-  const save = (): void => void (busy || submit());
+  const save = (): void => void handleSubmit(commit)();
   const line = { control, onSubmitEditing: save };
 
   return (

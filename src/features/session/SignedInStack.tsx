@@ -31,10 +31,12 @@ export function SignedInStack(): ReactElement {
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
         >
           <Stack.Screen name="index" />
-          {/* One screen for each folder, so that the breadcrumb can go back to the right one. */}
+          {/* One screen for each address: the breadcrumb finds it, and a double tap opens one. */}
           <Stack.Screen name="folder/[id]" dangerouslySingular />
-          <Stack.Screen name="inventory/[id]/new-item" options={MODAL} />
-          <Stack.Screen name="item/[id]/edit" options={MODAL} />
+          <Stack.Screen name="item/[id]/index" dangerouslySingular />
+          <Stack.Screen name="inventory/[id]/scan" dangerouslySingular />
+          <Stack.Screen name="inventory/[id]/new-item" options={MODAL} dangerouslySingular />
+          <Stack.Screen name="item/[id]/edit" options={MODAL} dangerouslySingular />
         </Stack>
       </Provider>
     </SessionContext>
