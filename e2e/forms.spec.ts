@@ -99,3 +99,18 @@ test.describe('in German', () => {
     await expectTotals(page, 0, 1, '1,125', '1.687,50 €');
   });
 });
+
+test('the largest quantity leaves the stepper usable on a small phone', async ({
+  page,
+  account,
+}) => {
+  const { id } = await account.createInventory();
+  const item = await account.call('POST', `/inventories/${id}/items`, {
+    name: 'Grain',
+    quantity: '999999998.999',
+  });
+  await page.setViewportSize({ width: 320, height: 600 });
+  await page.goto(`/item/${item.id}`);
+  await signIn(page, account);
+  await expect(button(page, 'Increase quantity')).toBeInViewport({ ratio: 1 });
+});

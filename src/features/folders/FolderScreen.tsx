@@ -41,7 +41,7 @@ export function FolderScreen({ folderId }: { folderId: FolderRef }): ReactElemen
                 onPress={() => setNaming(true)}
               />
               <Button
-                grow
+                style={styles.longAction}
                 variant="secondary"
                 icon={Plus}
                 label={t('items.newItem')}
@@ -70,5 +70,7 @@ export function FolderScreen({ folderId }: { folderId: FolderRef }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  // An equal share of a small phone's footer would wrap its label.
+  longAction: { flexGrow: 0.2 },
   summary: { gap: gaps.xs, paddingHorizontal: gaps.lg, paddingBottom: gaps.sm },
 });

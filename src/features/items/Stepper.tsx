@@ -15,6 +15,9 @@ import { useSession } from '../session/useSession';
 import { accepted } from '../shared/words';
 import { useQuantityText } from './useQuantityText';
 
+/** How many characters of the largest type fit between the buttons on a small phone. */
+const ROOM_FOR_DISPLAY = 6;
+
 /** The quantity, with a step down and a step up for those who may edit. */
 export function Stepper({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +44,13 @@ export function Stepper({ item }: { item: Item }): ReactElement {
           style={styles.button}
         />
       )}
-      <Txt testID="quantity" variant="display" center aria-live="polite" style={styles.quantity}>
+      <Txt
+        testID="quantity"
+        variant={quantity.length > ROOM_FOR_DISPLAY ? 'figure' : 'display'}
+        center
+        aria-live="polite"
+        style={styles.quantity}
+      >
         {quantity}
       </Txt>
       {canEdit && (
@@ -65,6 +74,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 360,
   },
-  quantity: { flex: 1 },
+  quantity: { flex: 1, minWidth: 0 },
   button: { width: 64, height: 64 },
 });
