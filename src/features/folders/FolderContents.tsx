@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { useTranslation } from '@/i18n';
 import { Empty } from '@/ui/Empty';
 import { PackageOpen } from '@/ui/icons';
 import { Loading } from '@/ui/Loading';
+import { LongList } from '@/ui/LongList';
 import { gaps } from '@/ui/theme';
 
 import { useInventory, useStock } from '../inventory/useInventory';
@@ -53,7 +54,7 @@ export function FolderContents({ folderId }: { folderId: FolderRef }): ReactElem
     );
   }
   return (
-    <FlashList
+    <LongList
       testID="contents"
       data={ids}
       keyExtractor={keyOf}
