@@ -9,19 +9,19 @@ import { Thumbnail } from '@/ui/Thumbnail';
 
 import { useInventory, useStock } from '../inventory/useInventory';
 import { folderAddress } from '../shared/addresses';
-import { numbers, sayItemCount } from '../shared/words';
+import { sayTotals } from '../shared/words';
 
 export function FolderRow({ id }: { id: string }): ReactElement | null {
   const inventory = useInventory();
   const { quiet } = useColors();
   const name = useStock((stock) => stock.live('folder', id)?.name);
-  const { itemCount, totalValue } = spellTotals(useStock((stock) => stock.totalsOf(id)));
+  const totals = spellTotals(useStock((stock) => stock.totalsOf(id)));
   if (name === undefined) return null;
   return (
     <ListRow
       testID="folder-row"
       title={name}
-      subtitle={`${sayItemCount(itemCount)} · ${numbers.money(totalValue, inventory.currency)}`}
+      subtitle={sayTotals(totals, inventory.currency)}
       leading={<Thumbnail icon={Folder} tone="accent" />}
       accessory={<ChevronRight size={20} color={quiet} />}
       onPress={() => router.push(folderAddress(inventory.id, id))}

@@ -12,7 +12,7 @@ import { Txt } from '@/ui/Txt';
 
 import { useSession } from '../session/useSession';
 import { folderAddress } from '../shared/addresses';
-import { numbers, sayItemCount } from '../shared/words';
+import { sayTotals } from '../shared/words';
 
 export function InventoryTile({ inventory }: { inventory: InventorySummary }): ReactElement {
   const { t } = useTranslation();
@@ -22,8 +22,8 @@ export function InventoryTile({ inventory }: { inventory: InventorySummary }): R
     const copy = copies.peek(inventory.id);
     return copy?.complete ? copy.stock.totalsOf(null) : undefined;
   });
-  const { itemCount, totalValue } = kept ? spellTotals(kept) : inventory;
-  const line = `${sayItemCount(itemCount)} · ${numbers.money(totalValue, inventory.currency)}`;
+  const totals = kept ? spellTotals(kept) : inventory;
+  const line = sayTotals(totals, inventory.currency);
   const role = t(`home.role.${inventory.role}`);
   const { fill, ink: color } = tileColors(inventory.id);
 

@@ -1,6 +1,7 @@
 import { createFieldRules } from '@/core/fields';
 import { describeRemarks, type Remark, RULE_MESSAGES, type Say } from '@/core/messages';
 import { createNumberText } from '@/core/numberText';
+import type { SpelledTotals } from '@/core/totals';
 import { deviceLocale, i18n, t } from '@/i18n';
 import { ApiError } from '@/services/api/client';
 import { troubleOf } from '@/services/sync/retry';
@@ -28,6 +29,9 @@ export function accepted(refusal: Remark | null): boolean {
   return refusal === null;
 }
 
-export function sayItemCount(count: number): string {
-  return t('folders.itemCount', { count, figure: numbers.quantity(String(count)) });
+/** The quiet line under a folder's or an inventory's name: `3 items · $30.00`. */
+export function sayTotals({ itemCount, totalValue }: SpelledTotals, currency: string): string {
+  const figure = numbers.quantity(String(itemCount));
+  const items = t('folders.itemCount', { count: itemCount, figure });
+  return `${items} · ${numbers.money(totalValue, currency)}`;
 }
